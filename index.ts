@@ -1,0 +1,4 @@
+import { createDeviceDependencies } from './src/platform/deviceDependencies';
+import { registerApp } from './src/platform/registerApp';
+
+registerApp(createDeviceDependencies());

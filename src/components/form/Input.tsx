@@ -1,0 +1,84 @@
+import { createContext, use, type ReactElement, type RefObject } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { colors } from '../../theme/colors';
+import { fontFamilies, getMaxFontScale } from '../../theme/typography';
+
+const FONT_SIZE = 16;
+
+/** Notifies a scroll container of the input that received focus. */
+export const InputFocusContext = createContext<(input: TextInput) => void>(() => undefined);
+
+/** Connects an input to the state of its form. */
+export interface FieldBinding {
+  readonly text: string;
+  readonly setText: (text: string) => void;
+  readonly errorMessage: string | null;
+  readonly inputRef: RefObject<TextInput | null>;
+}
+
+export interface InputProps extends TextInputProps {
+  field: FieldBinding;
+}
+
+export const AMOUNT_INPUT_PROPS = {
+  inputMode: 'decimal',
+  selectTextOnFocus: true,
+} satisfies TextInputProps;
+
+export function Input({
+  field,
+  selectTextOnFocus,
+  onFocus,
+  style,
+  ...props
+}: InputProps): ReactElement {
+  const { text, setText, errorMessage, inputRef } = field;
+  const reportFocus = use(InputFocusContext);
+
+  // Natively, selectTextOnFocus is skipped by autoFocus on iOS. On Android it runs on the next
+  // layout, where it can select the first typed digit. setSelection has neither defect.
+  const isNative = Platform.OS !== 'web';
+
+  return (
+    <TextInput
+      ref={inputRef}
+      value={text}
+      onChangeText={setText}
+      onFocus={(event) => {
+        if (selectTextOnFocus && isNative) inputRef.current?.setSelection(0, text.length);
+        if (inputRef.current) reportFocus(inputRef.current);
+        onFocus?.(event);
+      }}
+      selectTextOnFocus={selectTextOnFocus && !isNative}
+      accessibilityHint={errorMessage ?? undefined}
+      autoComplete="off"
+      autoCorrect={false}
+      // The iOS decimal pad has no return key; returnKeyType adds one in a toolbar.
+      returnKeyType="done"
+      submitBehavior="submit"
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web lacks submitBehavior.
+      blurOnSubmit={false}
+      keyboardAppearance="dark"
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accentBorder}
+      cursorColor={colors.accent}
+      maxFontSizeMultiplier={getMaxFontScale(FONT_SIZE)}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    fontFamily: fontFamilies.regular,
+    fontSize: FONT_SIZE,
+    color: colors.textPrimary,
+    // InputBox draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,94 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+
+import type { RootStackParamList, RouteName } from './routes';
+import { ToastHost } from '../components/toast';
+import { TouchBlocker, TouchBlockerProvider } from '../components/TouchBlocker';
+import { AddPlayerSheet } from '../screens/addPlayer/AddPlayerSheet';
+import { DiscrepancySheet } from '../screens/endSession/DiscrepancySheet';
+import { EndSessionScreen } from '../screens/endSession/EndSessionScreen';
+import { FinalTallyScreen } from '../screens/finalTally/FinalTallyScreen';
+import { PlayerDetailScreen } from '../screens/playerDetail/PlayerDetailScreen';
+import { RenamePlayerSheet } from '../screens/playerDetail/RenamePlayerSheet';
+import { SessionScreen } from '../screens/session/SessionScreen';
+import { EditSessionScreen } from '../screens/sessionForm/EditSessionScreen';
+import { NewSessionScreen } from '../screens/sessionForm/NewSessionScreen';
+import { SessionListScreen } from '../screens/sessionList/SessionListScreen';
+import { DeleteSessionSheet } from '../screens/sessionMenu/DeleteSessionSheet';
+import { SessionMenuSheet } from '../screens/sessionMenu/SessionMenuSheet';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { DeleteTransactionSheet } from '../screens/transaction/DeleteTransactionSheet';
+import { EditTransactionSheet } from '../screens/transaction/EditTransactionSheet';
+import { NewTransactionSheet } from '../screens/transaction/NewTransactionSheet';
+import { colors } from '../theme/colors';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
+};
+
+// A Sheet draws and animates its own panel.
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  gestureEnabled: false,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** On every other route, a sheet or the keyboard can occupy the bottom of the window. */
+const BOTTOM_TOAST_ROUTES: ReadonlySet<string | undefined> = new Set<RouteName>([
+  'SessionList',
+  'Session',
+  'PlayerDetail',
+  'FinalTally',
+]);
+
+function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SessionList" component={SessionListScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="NewSession" component={NewSessionScreen} />
+      <Stack.Screen name="EditSession" component={EditSessionScreen} />
+      <Stack.Screen name="Session" component={SessionScreen} />
+      <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
+      <Stack.Screen name="EndSession" component={EndSessionScreen} />
+      <Stack.Screen name="FinalTally" component={FinalTallyScreen} />
+      <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="AddPlayerSheet" component={AddPlayerSheet} />
+        <Stack.Screen name="RenamePlayerSheet" component={RenamePlayerSheet} />
+        <Stack.Screen name="NewTransactionSheet" component={NewTransactionSheet} />
+        <Stack.Screen name="EditTransactionSheet" component={EditTransactionSheet} />
+        <Stack.Screen name="DeleteTransactionSheet" component={DeleteTransactionSheet} />
+        <Stack.Screen name="DiscrepancySheet" component={DiscrepancySheet} />
+        <Stack.Screen name="SessionMenuSheet" component={SessionMenuSheet} />
+        <Stack.Screen name="DeleteSessionSheet" component={DeleteSessionSheet} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+export function AppNavigator(): ReactElement {
+  const [isToastAtBottom, setIsToastAtBottom] = useState(true);
+  return (
+    <TouchBlockerProvider>
+      <NavigationContainer
+        theme={THEME}
+        documentTitle={{ enabled: false }}
+        onStateChange={(state) =>
+          setIsToastAtBottom(BOTTOM_TOAST_ROUTES.has(state?.routes.at(-1)?.name))
+        }
+      >
+        <RootStack />
+      </NavigationContainer>
+      <TouchBlocker />
+      <ToastHost edge={isToastAtBottom ? 'bottom' : 'top'} />
+    </TouchBlockerProvider>
+  );
+}

@@ -1,0 +1,151 @@
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { Avatar } from '../../components/Avatar';
+import { CARD_INSET, type SegmentPosition } from '../../components/Card';
+import { FieldError } from '../../components/form/FieldError';
+import { AMOUNT_INPUT_PROPS } from '../../components/form/Input';
+import { InputBox } from '../../components/form/InputBox';
+import { RowButton } from '../../components/RowButton';
+import { Text } from '../../components/Text';
+import { getErrorMessage } from '../../domain/errorMessages';
+import { formatAmount, type MoneyFormat } from '../../domain/money';
+import { parseAmount } from '../../domain/parseAmount';
+import type { PlayerTotals } from '../../domain/totals';
+import type { Transaction } from '../../domain/types';
+import { useLedgerActions, useLedgerState } from '../../hooks/appContext';
+import { useStackNavigation } from '../../navigation/routes';
+import { layout } from '../../theme/layout';
+import { sizes, spacing } from '../../theme/spacing';
+import { fontFamilies } from '../../theme/typography';
+
+function getDraftErrorMessage(text: string, moneyFormat: MoneyFormat): string | null {
+  const amount = parseAmount(text, moneyFormat);
+  if (amount.ok || amount.error === 'amountRequired') return null;
+  const message = getErrorMessage(amount.error, moneyFormat);
+  return amount.error === 'amountTooLarge'
+    ? `${message}. Log the rest as a partial cash-out first.`
+    : message;
+}
+
+interface Props extends SegmentPosition {
+  totals: PlayerTotals;
+  priorCashOut: Transaction | undefined;
+  moneyFormat: MoneyFormat;
+  inputRef: RefObject<TextInput | null>;
+  onNext: () => void;
+}
+
+export function FinalStackRow({
+  totals,
+  priorCashOut,
+  moneyFormat,
+  inputRef,
+  onNext,
+  isFirst,
+  isLast,
+}: Props): ReactElement {
+  const { player, inCents, outCents } = totals;
+  const navigation = useStackNavigation();
+  const { setFinalStackDraft } = useLedgerActions();
+  const text = useLedgerState(
+    ({ finalStackDrafts }) => finalStackDrafts.get(player.id)?.text ?? '',
+  );
+  const setText = (nextText: string): void => setFinalStackDraft(player, nextText);
+  const errorMessage = getDraftErrorMessage(text, moneyFormat);
+  const priorAmount = formatAmount(priorCashOut?.amountCents ?? 0, moneyFormat);
+
+  function enterZero(): void {
+    setText('0');
+    if (inputRef.current?.isFocused()) onNext();
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={[layout.wrappingRow, styles.mainLine]}>
+        <View style={styles.identity}>
+          <Avatar player={player} size={32} />
+          <View style={layout.shrink}>
+            <Text variant="name">{player.name}</Text>
+            <Text variant="caption" color="textSecondary">
+              {outCents > 0
+                ? `Already out ${formatAmount(outCents, moneyFormat)}`
+                : `In ${formatAmount(inCents, moneyFormat)}`}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.controls}>
+          {text === '' && !priorCashOut && (
+            <RowButton label="Busted" aria-label={`Busted ${player.name}`} onPress={enterZero} />
+          )}
+          <InputBox
+            {...AMOUNT_INPUT_PROPS}
+            aria-label={`Final count for ${player.name}`}
+            field={{ text, setText, errorMessage, inputRef }}
+            autoFocus={isFirst}
+            returnKeyType={isLast ? 'done' : 'next'}
+            onSubmitEditing={onNext}
+            prefix={
+              <Text variant="bodyStrong" color="textSecondary">
+                {moneyFormat.currencySymbol}
+              </Text>
+            }
+            boxStyle={layout.fill}
+            style={styles.input}
+          />
+        </View>
+      </View>
+      <FieldError message={errorMessage} />
+      {priorCashOut && (
+        <View>
+          <Text variant="caption" color="warning">
+            Left earlier with {priorAmount}. Count only new chips.
+          </Text>
+          <View style={layout.wrappingRow}>
+            <RowButton
+              label="No new chips"
+              aria-label={`No new chips for ${player.name}`}
+              isAccented
+              onPress={enterZero}
+            />
+            <RowButton
+              label={`Correct ${priorAmount}`}
+              aria-label={`Correct ${priorAmount} for ${player.name}`}
+              onPress={() =>
+                navigation.navigate('EditTransactionSheet', {
+                  sessionId: player.sessionId,
+                  transactionId: priorCashOut.id,
+                })
+              }
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingHorizontal: CARD_INSET, paddingVertical: spacing.sm },
+  mainLine: { columnGap: 0, rowGap: spacing.xs },
+  identity: {
+    minWidth: 164,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  controls: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    fontFamily: fontFamilies.semibold,
+    textAlign: 'right',
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../components/Avatar';
+import { CARD_INSET } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { formatAmount, type MoneyFormat } from '../../domain/money';
+import { formatTransfer } from '../../domain/summary';
+import type { PlayerTransfer } from '../../domain/tally';
+import { isolateText } from '../../domain/text';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/spacing';
+
+export function TransferRow({
+  transfer,
+  moneyFormat,
+}: {
+  transfer: PlayerTransfer;
+  moneyFormat: MoneyFormat;
+}): ReactElement {
+  const { payer, payee, amountCents } = transfer;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={formatTransfer(transfer, moneyFormat)}
+      style={[layout.wrappingRow, styles.row]}
+    >
+      <View style={styles.avatars}>
+        <Avatar player={payer} />
+        <Icon name="arrow-forward" size={14} color="textSecondary" />
+        <Avatar player={payee} />
+      </View>
+      <Text color="textSecondary" style={[layout.leading, styles.sentence]}>
+        <Text variant="name">{isolateText(payer.name)}</Text> pays{' '}
+        <Text variant="name">{isolateText(payee.name)}</Text>
+      </Text>
+      <Text variant="amount" color="accentBright" style={layout.trailing}>
+        {formatAmount(amountCents, moneyFormat)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: CARD_INSET, paddingVertical: spacing.lg },
+  avatars: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: spacing.xs },
+  sentence: { flexBasis: 84 },
+});

@@ -1,0 +1,1 @@
+export const durationsMs = { press: 150, sheet: 200, emphasis: 250 } as const;
