@@ -8,14 +8,16 @@ interface DecimalDigits {
   readonly fraction: string;
 }
 
-/** Code points of the Arabic-Indic, Persian, Devanagari and Bengali digit zero. */
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6];
+/** Code points of the Arabic-Indic, Persian, Devanagari, Bengali and fullwidth digit zero. */
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0xff10];
 
 const ASCII_SEPARATORS: Partial<Record<string, string>> = {
   '\u066B': '.', // Arabic decimal separator
   '\u066C': ',', // Arabic thousands separator
   '\u060C': ',', // Arabic comma
   '\u2019': "'", // Swiss grouping separator
+  '\uFF0E': '.', // Fullwidth full stop
+  '\uFF0C': ',', // Fullwidth comma
 };
 
 /** At most one separator: "50", "12,5", ".5", "1,000". */
@@ -32,7 +34,7 @@ function convertCharacterToAscii(character: string): string {
 }
 
 function normalizeNumberText(text: string): string {
-  const lowerCaseText = normalizeText(text).normalize('NFKC').toLowerCase();
+  const lowerCaseText = normalizeText(text).toLowerCase();
   return Array.from(lowerCaseText, convertCharacterToAscii).join('');
 }
 

@@ -20,8 +20,8 @@ export function normalizeText(text: string): string {
 /** Two names are duplicates when their keys are equal. */
 export function getNameKey(name: string): string {
   const visibleName = normalizeText(name.replace(ZERO_WIDTH_CHARACTERS, ''));
-  // Upper-casing first folds ß with ss and ς with σ.
-  return visibleName.normalize('NFKC').toUpperCase().toLowerCase();
+  // iOS smart punctuation types ’ for '. Upper-casing first folds ß with ss and ς with σ.
+  return visibleName.replaceAll('’', "'").normalize('NFKC').toUpperCase().toLowerCase();
 }
 
 export function getInitial(name: string): string {
