@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      ::selection {
+        background: rgba(212, 178, 90, 0.25);
+      }
     </style>
   </head>
   <body>

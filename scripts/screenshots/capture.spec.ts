@@ -3,6 +3,7 @@ import { test, type Page } from '@playwright/test';
 import type { DeviceMetadata } from './playwright.config';
 import { AppPage } from '../../e2e/AppPage';
 import { openScreenState, SCREEN_STATES } from '../../e2e/screenStates';
+import { colors } from '../../src/theme/colors';
 import { MAX_SCALED_FONT_SIZE, PINNED_MAX_FONT_SCALE } from '../../src/theme/typography';
 
 /** Approximates the system text size, with the limits that the app sets on a phone. */
@@ -33,14 +34,25 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
   await page.waitForTimeout(200);
 }
 
+/** Approximates an open keyboard, including the scroll that reveals the focused input. */
+async function shortenViewport(page: Page, keyboardHeight: number): Promise<void> {
+  const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
+  await page.setViewportSize({ width, height: height - keyboardHeight });
+  await page.waitForTimeout(300);
+  await page.evaluate(() => document.activeElement?.scrollIntoView({ block: 'nearest' }));
+}
+
 for (const state of SCREEN_STATES) {
   test(state.name, async ({ page, context }, { project }) => {
-    const { insets, fontScale } = project.metadata as DeviceMetadata;
+    const { insets, fontScale, keyboardHeight } = project.metadata as DeviceMetadata;
     const client = await context.newCDPSession(page);
     await client.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.clock.setSystemTime(new Date('2027-01-08T21:41:00-08:00'));
 
     await openScreenState(new AppPage(page), state);
+    // A browser ignores the selectionColor prop.
+    await page.addStyleTag({ content: `::selection { background: ${colors.accentHairline}; }` });
+    if (keyboardHeight) await shortenViewport(page, keyboardHeight);
     if (fontScale) await scaleText(page, fontScale);
     await page.screenshot({
       path: `output/screenshots/${project.name}/${state.name}.png`,

@@ -3,7 +3,6 @@ import { defineConfig, type Project } from '@playwright/test';
 import { BROWSER_OPTIONS } from '../chromium';
 import { DEMO_SERVER } from '../servers';
 
-const KEYBOARD_HEIGHT = 300;
 const FORM_STATES = / form-/;
 const MAIN_STATES =
   / (home|players-demo|standings-demo|activity-demo|form-rebuy|form-end|tally-balanced)$/;
@@ -11,6 +10,7 @@ const MAIN_STATES =
 export interface DeviceMetadata {
   readonly insets: { top: number; bottom: number };
   readonly fontScale?: number;
+  readonly keyboardHeight?: number;
 }
 
 function defineDevice(
@@ -38,15 +38,15 @@ export default defineConfig({
     defineDevice(
       '320-keyboard',
       320,
-      568 - KEYBOARD_HEIGHT,
-      { insets: { top: 20, bottom: 0 } },
+      568,
+      { insets: { top: 20, bottom: 0 }, keyboardHeight: 300 },
       FORM_STATES,
     ),
     defineDevice(
       '390-keyboard',
       390,
-      844 - KEYBOARD_HEIGHT,
-      { insets: { top: 47, bottom: 0 } },
+      844,
+      { insets: { top: 47, bottom: 0 }, keyboardHeight: 300 },
       FORM_STATES,
     ),
     defineDevice(

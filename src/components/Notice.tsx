@@ -40,7 +40,7 @@ export function Notice({ tone, message, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   notice: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.field,

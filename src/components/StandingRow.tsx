@@ -6,6 +6,7 @@ import { Badge } from './Badge';
 import { CARD_INSET, CardSegment, type SegmentPosition } from './Card';
 import { NetAmount } from './NetAmount';
 import { PressableRow } from './PressableRow';
+import { useIsNarrowWindow } from './screen/useIsNarrowWindow';
 import { Text } from './Text';
 import { formatPlayerTotalsLabel } from '../domain/labels';
 import { formatAmount, type MoneyFormat } from '../domain/money';
@@ -15,7 +16,6 @@ import { layout } from '../theme/layout';
 import { radii } from '../theme/radii';
 import { spacing } from '../theme/spacing';
 
-const BAR_HALF_WIDTH = 44;
 const BAR_HEIGHT = 4;
 
 function NetBar({
@@ -25,12 +25,13 @@ function NetBar({
   netCents: number;
   maxNetCents: number;
 }): ReactElement {
+  const halfWidth = useIsNarrowWindow() ? 22 : 44;
   const fraction = netCents === 0 ? 0 : Math.abs(netCents) / maxNetCents;
-  const width = Math.max(BAR_HEIGHT, fraction * BAR_HALF_WIDTH);
-  const centerX = BAR_HALF_WIDTH + (Math.sign(netCents) * width) / 2;
+  const width = Math.max(BAR_HEIGHT, fraction * halfWidth);
+  const centerX = halfWidth + (Math.sign(netCents) * width) / 2;
   const backgroundColor = colors[getNetColor(netCents)];
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, { width: 2 * halfWidth }]}>
       <View style={[styles.bar, { width, marginLeft: centerX - width / 2, backgroundColor }]} />
     </View>
   );
@@ -85,7 +86,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   track: {
-    width: BAR_HALF_WIDTH * 2,
     marginStart: 'auto',
     marginVertical: spacing.xs,
     borderRadius: radii.pill,

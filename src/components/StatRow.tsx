@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Pulse } from './Pulse';
+import { useIsNarrowWindow } from './screen/useIsNarrowWindow';
 import { Text } from './Text';
 import { formatAmount, type MoneyFormat } from '../domain/money';
 import { colors, type ColorName } from '../theme/colors';
@@ -16,14 +17,20 @@ interface StatProps {
 
 /** A labeled amount that a screen reader announces as one phrase. */
 export function Stat({ label, amountCents, moneyFormat, color }: StatProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const amount = formatAmount(amountCents, moneyFormat);
   return (
     <View accessible role="group" aria-label={`${label} ${amount}`} style={styles.stat}>
-      <Text variant="overline" color="textSecondary" isCentered>
+      <Text
+        variant="overline"
+        color="textSecondary"
+        isCentered
+        style={isNarrow && styles.narrowLabel}
+      >
         {label}
       </Text>
       <Pulse value={amount}>
-        <Text variant="amount" color={color} isCentered>
+        <Text variant={isNarrow ? 'amountSmall' : 'amount'} color={color} isCentered>
           {amount}
         </Text>
       </Pulse>
@@ -43,8 +50,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'center',
     marginLeft: -1,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     borderLeftWidth: 1,
     borderColor: colors.border,
   },
+  narrowLabel: { letterSpacing: 0.2 },
 });

@@ -5,6 +5,7 @@ import { Avatar } from './Avatar';
 import { CARD_INSET, CardSegment, type SegmentPosition } from './Card';
 import { Icon, type IconName } from './Icon';
 import { PressableRow } from './PressableRow';
+import { useIsNarrowWindow } from './screen/useIsNarrowWindow';
 import { Text } from './Text';
 import { formatTransactionTime } from '../domain/dates';
 import { getTransactionLabel } from '../domain/labels';
@@ -42,6 +43,7 @@ export function TransactionRow({
   isFirst,
   isLast,
 }: Props): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const kindLabel = getTransactionLabel(transaction);
   const amount = formatAmount(transaction.amountCents, moneyFormat);
   const time = formatTransactionTime(transaction.at, sessionStartedAt, moneyFormat.locale);
@@ -59,18 +61,20 @@ export function TransactionRow({
           <Icon name={KIND_ICONS[transaction.kind]} size={16} color="accent" />
         </View>
       )}
-      <View style={[layout.fill, layout.wrappingRow]}>
-        <View style={layout.leading}>
+      <View style={layout.fill}>
+        <View style={layout.wrappingRow}>
           <Text color="textSecondary">
             <Text variant="name">{player ? isolateText(player.name) : kindLabel}</Text>
-            {player && ` · ${kindLabel}`}
+            {player && !isNarrow && ` · ${kindLabel}`}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {note === null ? time : `${time} · ${isolateText(note)}`}
+          <Text variant="amount" style={layout.trailing}>
+            {amount}
           </Text>
         </View>
-        <Text variant="amount" style={layout.trailing}>
-          {amount}
+        <Text variant="caption" color="textSecondary">
+          {player && isNarrow && `${kindLabel} · `}
+          {time}
+          {note !== null && ` · ${isolateText(note)}`}
         </Text>
       </View>
     </>

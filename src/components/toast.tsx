@@ -83,11 +83,14 @@ function IosOverlay({ children }: { children: ReactNode }): ReactElement {
 
 export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
-  const reservedHeight = edge === 'top' ? insets.top : insets.bottom + DEFAULT_FOOTER_HEIGHT;
+  const offsets = {
+    top: insets.top + spacing.xs,
+    bottom: insets.bottom + DEFAULT_FOOTER_HEIGHT + spacing.md,
+  };
   return (
     <Toaster
       position={`${edge}-center`}
-      offset={reservedHeight + spacing.md}
+      offset={offsets[edge]}
       visibleToasts={1}
       theme="dark"
       positionerStyle={styles.positioner}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type SetStateAction } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { FieldBinding } from '../components/form/Input';
@@ -19,6 +19,7 @@ const IMMEDIATE_ERRORS: ReadonlySet<ErrorCode> = new Set([
 export interface Field<Value> extends FieldBinding {
   readonly result: Result<Value>;
   readonly isDirty: boolean;
+  readonly setText: (text: SetStateAction<string>) => void;
   readonly showError: () => void;
   readonly focusInput: () => void;
 }

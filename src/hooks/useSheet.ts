@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { SheetController } from '../components/sheet/Sheet';
-import { dismissToast } from '../components/toast';
 import { useBlockTouches } from '../components/TouchBlocker';
 import { durationsMs } from '../theme/motion';
 
@@ -46,8 +45,6 @@ export function useSheet({ hasUnsavedInput = false } = {}): SheetController {
   }
 
   useEffect(() => {
-    // An earlier toast's action would change the ledger underneath the sheet.
-    dismissToast();
     openProgress.set(withTiming(1, SLIDE_TIMING));
   }, [openProgress]);
 

@@ -1,4 +1,9 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type NavigationState,
+  type Theme,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -6,7 +11,7 @@ import {
 import { useState, type ReactElement } from 'react';
 
 import type { RootStackParamList, RouteName } from './routes';
-import { ToastHost } from '../components/toast';
+import { dismissToast, ToastHost } from '../components/toast';
 import { TouchBlocker, TouchBlockerProvider } from '../components/TouchBlocker';
 import { AddPlayerSheet } from '../screens/addPlayer/AddPlayerSheet';
 import { DiscrepancySheet } from '../screens/endSession/DiscrepancySheet';
@@ -76,14 +81,19 @@ function RootStack(): ReactElement {
 
 export function AppNavigator(): ReactElement {
   const [isToastAtBottom, setIsToastAtBottom] = useState(true);
+
+  function handleStateChange(state: NavigationState | undefined): void {
+    const isBottomRoute = BOTTOM_TOAST_ROUTES.has(state?.routes.at(-1)?.name);
+    // An earlier toast's action would change the ledger underneath the form that is opening.
+    if (isToastAtBottom && !isBottomRoute) dismissToast();
+    setIsToastAtBottom(isBottomRoute);
+  }
   return (
     <TouchBlockerProvider>
       <NavigationContainer
         theme={THEME}
         documentTitle={{ enabled: false }}
-        onStateChange={(state) =>
-          setIsToastAtBottom(BOTTOM_TOAST_ROUTES.has(state?.routes.at(-1)?.name))
-        }
+        onStateChange={handleStateChange}
       >
         <RootStack />
       </NavigationContainer>

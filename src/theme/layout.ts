@@ -13,8 +13,6 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  /** The leading child of wrappingRow. It takes the width that the trailing child leaves. */
-  leading: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   trailing: { marginStart: 'auto', alignItems: 'flex-end', maxWidth: '100%' },
   column: { width: '100%', maxWidth: sizes.maxColumnWidth, alignSelf: 'center' },
   scrollContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },

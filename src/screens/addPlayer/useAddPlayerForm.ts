@@ -76,7 +76,8 @@ export function useAddPlayerForm(
     },
     clearNames: () => {
       setSelectedNames([]);
-      name.setText('');
+      // Removes only the submitted text, keeping any characters typed during the write.
+      name.setText((currentText) => currentText.replace(name.text, ''));
     },
     validateForm: () => {
       if (name.result.ok && buyIn.result.ok)

@@ -1,5 +1,5 @@
 import type { ReactElement, RefObject } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { CARD_INSET, type SegmentPosition } from '../../components/Card';
@@ -7,6 +7,7 @@ import { FieldError } from '../../components/form/FieldError';
 import { AMOUNT_INPUT_PROPS } from '../../components/form/Input';
 import { InputBox } from '../../components/form/InputBox';
 import { RowButton } from '../../components/RowButton';
+import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { formatAmount, type MoneyFormat } from '../../domain/money';
@@ -18,6 +19,13 @@ import { useStackNavigation } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 import { sizes, spacing } from '../../theme/spacing';
 import { fontFamilies } from '../../theme/typography';
+
+/** Fits "Busted" beside an empty input, so the row keeps its layout when that button disappears. */
+const CONTROLS_WIDTH = 152;
+
+// Above either length, multiplied by the font scale, the controls move below the name.
+const MAX_INLINE_NAME_LENGTH = 16;
+const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 function getDraftErrorMessage(text: string, moneyFormat: MoneyFormat): string | null {
   const amount = parseAmount(text, moneyFormat);
@@ -55,6 +63,15 @@ export function FinalStackRow({
   const errorMessage = getDraftErrorMessage(text, moneyFormat);
   const priorAmount = formatAmount(priorCashOut?.amountCents ?? 0, moneyFormat);
 
+  const captionAmount = formatAmount(outCents > 0 ? outCents : inCents, moneyFormat);
+
+  const isNarrow = useIsNarrowWindow();
+  const { fontScale } = useWindowDimensions();
+  const isStacked =
+    player.name.length * fontScale > MAX_INLINE_NAME_LENGTH ||
+    Math.max(captionAmount.length, moneyFormat.currencySymbol.length + text.length) * fontScale >
+      MAX_INLINE_AMOUNT_LENGTH;
+
   function enterZero(): void {
     setText('0');
     if (inputRef.current?.isFocused()) onNext();
@@ -62,19 +79,17 @@ export function FinalStackRow({
 
   return (
     <View style={styles.row}>
-      <View style={[layout.wrappingRow, styles.mainLine]}>
+      <View style={isStacked ? styles.stacked : layout.row}>
         <View style={styles.identity}>
-          <Avatar player={player} size={32} />
+          {!isNarrow && <Avatar player={player} size={32} />}
           <View style={layout.shrink}>
             <Text variant="name">{player.name}</Text>
             <Text variant="caption" color="textSecondary">
-              {outCents > 0
-                ? `Already out ${formatAmount(outCents, moneyFormat)}`
-                : `In ${formatAmount(inCents, moneyFormat)}`}
+              {outCents > 0 ? 'Already out' : 'In'} {captionAmount}
             </Text>
           </View>
         </View>
-        <View style={styles.controls}>
+        <View style={[layout.row, !isStacked && styles.inlineControls]}>
           {text === '' && !priorCashOut && (
             <RowButton label="Busted" aria-label={`Busted ${player.name}`} onPress={enterZero} />
           )}
@@ -127,21 +142,15 @@ export function FinalStackRow({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: CARD_INSET, paddingVertical: spacing.sm },
-  mainLine: { columnGap: 0, rowGap: spacing.xs },
+  stacked: { gap: spacing.sm, paddingVertical: spacing.xs },
   identity: {
-    minWidth: 164,
-    maxWidth: '100%',
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
   },
-  controls: {
-    flexGrow: 1,
-    flexBasis: 150,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  inlineControls: { width: CONTROLS_WIDTH },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { showToast } from '../../components/toast';
 import { formatDate } from '../../domain/dates';
 import { formatSummary } from '../../domain/summary';
@@ -30,6 +31,7 @@ export function FinalTallyScreen({ navigation, route }: RouteProps<'FinalTally'>
   const actions = useLedgerActions();
   const ledger = useLedger(sessionId);
   const moneyFormat = useMoneyFormat(ledger?.session.currencySymbol);
+  const isNarrow = useIsNarrowWindow();
   const { runWrite } = useWrite();
   if (!ledger) return <NotFoundScreen subject="session" />;
 
@@ -62,7 +64,11 @@ export function FinalTallyScreen({ navigation, route }: RouteProps<'FinalTally'>
       footer={
         <ButtonRow>
           <Button label="Reopen session" variant="outline" onPress={reopenSession} />
-          <Button label="Copy summary" icon="copy-outline" onPress={copySummary} />
+          <Button
+            label="Copy summary"
+            icon={isNarrow ? undefined : 'copy-outline'}
+            onPress={copySummary}
+          />
         </ButtonRow>
       }
     >

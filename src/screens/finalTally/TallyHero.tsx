@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { NetAmount } from '../../components/NetAmount';
 import { PressableRow } from '../../components/PressableRow';
 import { useContentWidth } from '../../components/screen/useContentWidth';
+import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
 import { formatNet, getAmountParts, type MoneyFormat } from '../../domain/money';
 import { formatDiscrepancy } from '../../domain/summary';
@@ -24,6 +25,7 @@ interface Props {
 
 export function TallyHero({ tally, moneyFormat, onShowTransfers }: Props): ReactElement {
   const { inCents, discrepancyCents, results, winners, transfers } = tally;
+  const isNarrow = useIsNarrowWindow();
   const innerWidth = useContentWidth() - 2 * spacing.lg;
   const countStatus =
     discrepancyCents === 0
@@ -42,7 +44,9 @@ export function TallyHero({ tally, moneyFormat, onShowTransfers }: Props): React
         maxWidth={innerWidth}
       />
       <Text variant="caption" color="textOnTable" isCentered style={styles.caption}>
-        bought in by {formatCount(results.length, 'player')} · {countStatus}
+        bought in by {formatCount(results.length, 'player')}
+        {isNarrow ? '\n' : ' · '}
+        {countStatus}
       </Text>
       {winners[0] && (
         <View style={[layout.wrappingRow, styles.footer]}>
@@ -53,7 +57,7 @@ export function TallyHero({ tally, moneyFormat, onShowTransfers }: Props): React
             style={[layout.row, styles.winners]}
           >
             <Icon name="trophy" size={18} color="accent" />
-            <View style={[layout.wrappingRow, layout.shrink]}>
+            <View style={[!isNarrow && layout.wrappingRow, layout.shrink]}>
               <Text variant="name">{winnerNames}</Text>
               <NetAmount netCents={winners[0].netCents} moneyFormat={moneyFormat} />
             </View>
@@ -80,6 +84,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   caption: { paddingBottom: spacing.md },
   footer: { borderTopWidth: 1, borderColor: colors.accentHairline },
-  winners: { maxWidth: '100%', paddingVertical: spacing.md },
+  winners: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.md },
   link: { minHeight: sizes.touchTarget },
 });

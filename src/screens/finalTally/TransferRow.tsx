@@ -12,6 +12,8 @@ import { isolateText } from '../../domain/text';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
 
+const MAX_SHORT_NAME_LENGTH = 10;
+
 export function TransferRow({
   transfer,
   moneyFormat,
@@ -20,6 +22,7 @@ export function TransferRow({
   moneyFormat: MoneyFormat;
 }): ReactElement {
   const { payer, payee, amountCents } = transfer;
+  const hasShortNames = Math.max(payer.name.length, payee.name.length) <= MAX_SHORT_NAME_LENGTH;
   return (
     <View
       accessible
@@ -32,7 +35,7 @@ export function TransferRow({
         <Icon name="arrow-forward" size={14} color="textSecondary" />
         <Avatar player={payee} />
       </View>
-      <Text color="textSecondary" style={[layout.leading, styles.sentence]}>
+      <Text color="textSecondary" style={hasShortNames && styles.shortSentence}>
         <Text variant="name">{isolateText(payer.name)}</Text> pays{' '}
         <Text variant="name">{isolateText(payee.name)}</Text>
       </Text>
@@ -46,5 +49,6 @@ export function TransferRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: CARD_INSET, paddingVertical: spacing.lg },
   avatars: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: spacing.xs },
-  sentence: { flexBasis: 84 },
+  // Wraps between the avatars and the amount. A longer sentence takes a line of its own.
+  shortSentence: { flexGrow: 1, flexBasis: 84 },
 });

@@ -32,7 +32,7 @@ export function MarkAsLeftCard({ player, priorCashOut, moneyFormat }: Props): Re
 
   return (
     <Card style={[layout.wrappingRow, styles.card]}>
-      <Text variant="caption" color="textSecondary" style={layout.leading}>
+      <Text variant="caption" color="textSecondary" style={styles.message}>
         Left earlier with {formatAmount(priorCashOut.amountCents, moneyFormat)}. No new chips to
         cash out?
       </Text>
@@ -42,5 +42,6 @@ export function MarkAsLeftCard({ player, priorCashOut, moneyFormat }: Props): Re
 }
 
 const styles = StyleSheet.create({
+  message: { flexGrow: 1, flexBasis: 160 },
   card: { marginTop: spacing.sm, paddingHorizontal: CARD_INSET, paddingVertical: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { NetAmount } from '../../components/NetAmount';
 import { PressableRow } from '../../components/PressableRow';
 import { RowButton } from '../../components/RowButton';
+import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
 import { formatPlayerTotalsLabel } from '../../domain/labels';
 import { isSeated } from '../../domain/ledgerQueries';
@@ -18,13 +19,23 @@ import { useStackNavigation } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 import { sizes, spacing } from '../../theme/spacing';
 
-function LabeledAmount({ label, amount }: { label: string; amount: string }): ReactElement {
+/** Side by side with the labels above, or stacked with the labels in front on a narrow window. */
+function LabeledAmounts({
+  amountByLabel,
+}: {
+  amountByLabel: Record<string, string>;
+}): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View aria-hidden style={styles.labeledAmount}>
-      <Text variant="captionSmall" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="amountSmall">{amount}</Text>
+    <View aria-hidden style={[styles.constrained, !isNarrow && layout.wrappingRow]}>
+      {Object.entries(amountByLabel).map(([label, amount]) => (
+        <View key={label} style={isNarrow ? layout.wrappingRow : styles.amountColumn}>
+          <Text variant="captionSmall" color="textSecondary" style={styles.amountLabel}>
+            {label}
+          </Text>
+          <Text variant="amountSmall">{amount}</Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -48,7 +59,7 @@ export const PlayerRow = memo(function PlayerRow(props: Props): ReactElement {
           onPress={() => navigation.navigate('PlayerDetail', params)}
           style={[layout.wrappingRow, styles.summary]}
         >
-          <View style={[layout.row, styles.identity]}>
+          <View style={[layout.row, styles.constrained]}>
             <Avatar player={player} reflectsState />
             <View style={[layout.wrappingRow, layout.shrink]}>
               <Text variant="name">{player.name}</Text>
@@ -61,8 +72,12 @@ export const PlayerRow = memo(function PlayerRow(props: Props): ReactElement {
           </View>
         </PressableRow>
         <View style={layout.wrappingRow}>
-          <LabeledAmount label="In" amount={formatAmount(inCents, moneyFormat)} />
-          <LabeledAmount label="Out" amount={formatAmount(outCents, moneyFormat)} />
+          <LabeledAmounts
+            amountByLabel={{
+              In: formatAmount(inCents, moneyFormat),
+              Out: formatAmount(outCents, moneyFormat),
+            }}
+          />
           <View style={[layout.trailing, layout.wrappingRow]}>
             <RowButton
               label="Rebuy"
@@ -91,6 +106,7 @@ export const PlayerRow = memo(function PlayerRow(props: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   summary: { minHeight: sizes.touchTarget, paddingTop: 10, paddingBottom: spacing.xs },
-  identity: { maxWidth: '100%' },
-  labeledAmount: { minWidth: '20%', maxWidth: '100%' },
+  constrained: { maxWidth: '100%' },
+  amountColumn: { minWidth: 72, maxWidth: '100%', paddingEnd: spacing.xs },
+  amountLabel: { minWidth: 22 },
 });

@@ -23,9 +23,7 @@ export function EndedSessionRow({
   return (
     <View style={styles.row}>
       <View style={layout.wrappingRow}>
-        <Text variant="name" style={layout.leading}>
-          {overview.session.name}
-        </Text>
+        <Text variant="name">{overview.session.name}</Text>
         <Text variant="amount" style={layout.trailing}>
           {formatAmount(overview.totalPotCents, moneyFormat)}
         </Text>
