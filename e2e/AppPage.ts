@@ -71,6 +71,12 @@ export class AppPage {
     await this.submitSheet('Done');
   }
 
+  async saveRebuy(name: string, amountText: string): Promise<void> {
+    await this.tapButton(`Rebuy ${name}`);
+    await this.typeText('Amount', amountText);
+    await this.submitSheet('Save rebuy');
+  }
+
   async typeFinalStacks(textByPlayerName: Record<string, string>): Promise<void> {
     for (const [name, text] of Object.entries(textByPlayerName)) {
       await this.typeText(`Final count for ${name}`, `${text}\n`);
@@ -93,7 +99,9 @@ export class AppPage {
         touchPoints: [{ x, y }],
       });
     }
-    await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    // Releasing while in motion starts a fling, during which Chromium discards the next tap.
+await this.page.waitForTimeout(200);
+await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
   /** Scrolls the topmost visible scroll view by deltaY. */
