@@ -1,6 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const appConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts = require('../metro.config').resolver.assetExts;
+config.resolver.assetExts = appConfig.resolver.assetExts;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;

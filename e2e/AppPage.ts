@@ -100,8 +100,8 @@ export class AppPage {
       });
     }
     // Releasing while in motion starts a fling, during which Chromium discards the next tap.
-await this.page.waitForTimeout(200);
-await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await this.page.waitForTimeout(200);
+    await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
   /** Scrolls the topmost visible scroll view by deltaY. */

@@ -23,7 +23,7 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' 
   children: ReactNode;
 }
 
-/** The base of every button: a role, a required label, and pressed and disabled feedback. */
+/** A button that scales down while it is pressed. */
 export function PressableScale({ style, disabled, ...props }: Props): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -12,20 +12,23 @@ const PULSE_ANIMATION = {
     to: { transform: [{ scale: 1 }] },
   },
   animationDuration: durationsMs.emphasis,
-  // Starts after the sheet that changed the value has closed.
-  animationDelay: durationsMs.sheet,
 };
 
 /** Scales its children up and back once each time value changes. */
 export function Pulse({ value, children }: PropsWithChildren<{ value: string }>): ReactElement {
-  const [initialValue] = useState(value);
-  const [hasChanged, setHasChanged] = useState(false);
+  const [latestPulse, setLatestPulse] = useState({ value, isInitial: true });
   const isMotionReduced = useReducedMotion();
-  if (!hasChanged && value !== initialValue) setHasChanged(true);
 
-  if (!hasChanged || isMotionReduced) return <View style={layout.shrink}>{children}</View>;
+  useEffect(() => {
+    if (value === latestPulse.value || isMotionReduced) return;
+    // Starts after the sheet that changed the value has closed.
+    const timer = setTimeout(() => setLatestPulse({ value, isInitial: false }), durationsMs.sheet);
+    return () => clearTimeout(timer);
+  }, [value, latestPulse.value, isMotionReduced]);
+
+  if (latestPulse.isInitial) return <View style={layout.shrink}>{children}</View>;
   return (
-    <Animated.View key={value} style={[layout.shrink, PULSE_ANIMATION]}>
+    <Animated.View key={latestPulse.value} style={[layout.shrink, PULSE_ANIMATION]}>
       {children}
     </Animated.View>
   );

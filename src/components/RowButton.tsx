@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableScale } from './PressableScale';
+import { PressableOpacity } from './PressableOpacity';
 import { Text } from './Text';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/radii';
@@ -23,13 +23,13 @@ export function RowButton({
   ...props
 }: Props): ReactElement {
   return (
-    <PressableScale disabled={isDisabled} style={styles.touchTarget} {...props}>
+    <PressableOpacity disabled={isDisabled} style={styles.touchTarget} {...props}>
       <View style={[styles.surface, isAccented && styles.accented]}>
         <Text variant="label" color={isAccented ? 'accentBright' : 'textPrimary'} isCentered>
           {label}
         </Text>
       </View>
-    </PressableScale>
+    </PressableOpacity>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PinnedRegion } from './PinnedRegion';
-import { PressableRow } from './PressableRow';
+import { PressableOpacity } from './PressableOpacity';
 import { Text } from './Text';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/radii';
@@ -24,7 +24,7 @@ export function SegmentedControl<Option extends string>({
       {options.map((option) => {
         const isSelected = option === selectedOption;
         return (
-          <PressableRow
+          <PressableOpacity
             key={option}
             role="tab"
             aria-label={option}
@@ -37,7 +37,7 @@ export function SegmentedControl<Option extends string>({
                 {option}
               </Text>
             </View>
-          </PressableRow>
+          </PressableOpacity>
         );
       })}
     </PinnedRegion>

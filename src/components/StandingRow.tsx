@@ -5,7 +5,7 @@ import { Avatar } from './Avatar';
 import { Badge } from './Badge';
 import { CARD_INSET, CardSegment, type SegmentPosition } from './Card';
 import { NetAmount } from './NetAmount';
-import { PressableRow } from './PressableRow';
+import { PressableOpacity } from './PressableOpacity';
 import { useIsNarrowWindow } from './screen/useIsNarrowWindow';
 import { Text } from './Text';
 import { formatPlayerTotalsLabel } from '../domain/labels';
@@ -51,7 +51,7 @@ export function StandingRow(props: Props): ReactElement {
   const totalOut = `${isLive ? 'Out' : 'Stack'}\u00A0${formatAmount(outCents, moneyFormat)}`;
   return (
     <CardSegment isFirst={props.isFirst} isLast={props.isLast}>
-      <PressableRow
+      <PressableOpacity
         aria-label={formatPlayerTotalsLabel(props, moneyFormat, { isLive })}
         onPress={() => onPress(player.id)}
         style={styles.row}
@@ -72,7 +72,7 @@ export function StandingRow(props: Props): ReactElement {
             <NetBar netCents={netCents} maxNetCents={maxNetCents} />
           </View>
         </View>
-      </PressableRow>
+      </PressableOpacity>
     </CardSegment>
   );
 }

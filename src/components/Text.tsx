@@ -25,13 +25,17 @@ export function Text({
       style={[
         styles[variant],
         isCentered ? styles.centered : styles.start,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
       {...props}
     />
   );
 }
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...typography,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
 import { CARD_INSET, CardSegment, type SegmentPosition } from './Card';
 import { Icon, type IconName } from './Icon';
-import { PressableRow } from './PressableRow';
+import { PressableOpacity } from './PressableOpacity';
 import { useIsNarrowWindow } from './screen/useIsNarrowWindow';
 import { Text } from './Text';
 import { formatTransactionTime } from '../domain/dates';
@@ -83,7 +83,7 @@ export function TransactionRow({
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       {onPress ? (
-        <PressableRow
+        <PressableOpacity
           aria-label={accessibilityLabel}
           accessibilityHint="Edits this entry"
           onPress={() => onPress(transaction.id)}
@@ -91,7 +91,7 @@ export function TransactionRow({
         >
           {content}
           <Icon name="chevron-forward" size={16} color="textSecondary" />
-        </PressableRow>
+        </PressableOpacity>
       ) : (
         <View accessible role="group" aria-label={accessibilityLabel} style={styles.row}>
           {content}

@@ -6,7 +6,7 @@ import { toast, Toaster } from 'sonner-native';
 
 import { Icon } from './Icon';
 import { PinnedRegion } from './PinnedRegion';
-import { PressableRow } from './PressableRow';
+import { PressableOpacity } from './PressableOpacity';
 import { colors } from '../theme/colors';
 import { layout } from '../theme/layout';
 import { radii } from '../theme/radii';
@@ -45,7 +45,7 @@ function ToastCard({ message, isError = false, action }: ToastOptions): ReactEle
         />
         <Text style={styles.message}>{message}</Text>
         {action && (
-          <PressableRow
+          <PressableOpacity
             aria-label={action.label}
             onPress={() => {
               dismissToast();
@@ -56,7 +56,7 @@ function ToastCard({ message, isError = false, action }: ToastOptions): ReactEle
             <Text variant="button" color="accentBright">
               {action.label}
             </Text>
-          </PressableRow>
+          </PressableOpacity>
         )}
         <TouchBlocker />
       </View>

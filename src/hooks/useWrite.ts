@@ -35,7 +35,7 @@ export function useWrite(): Writer {
     isLockedRef.current = false;
   }
 
-  async function executeWrite<Value>(request: WriteRequest<Value>): Promise<void> {
+  const executeWrite = async <Value>(request: WriteRequest<Value>): Promise<void> => {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     // Withdraws the Undo action of the previous write.
@@ -65,7 +65,7 @@ export function useWrite(): Writer {
     }
     setErrorMessage(null);
     request.onSuccess(result.value);
-  }
+  };
 
   return { runWrite: (request) => void executeWrite(request), errorMessage };
 }

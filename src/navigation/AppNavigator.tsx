@@ -57,23 +57,23 @@ const BOTTOM_TOAST_ROUTES: ReadonlySet<string | undefined> = new Set<RouteName>(
 function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="SessionList" component={SessionListScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="NewSession" component={NewSessionScreen} />
-      <Stack.Screen name="EditSession" component={EditSessionScreen} />
-      <Stack.Screen name="Session" component={SessionScreen} />
-      <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
-      <Stack.Screen name="EndSession" component={EndSessionScreen} />
-      <Stack.Screen name="FinalTally" component={FinalTallyScreen} />
+      <Stack.Screen name="SessionList" getComponent={() => SessionListScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="NewSession" getComponent={() => NewSessionScreen} />
+      <Stack.Screen name="EditSession" getComponent={() => EditSessionScreen} />
+      <Stack.Screen name="Session" getComponent={() => SessionScreen} />
+      <Stack.Screen name="PlayerDetail" getComponent={() => PlayerDetailScreen} />
+      <Stack.Screen name="EndSession" getComponent={() => EndSessionScreen} />
+      <Stack.Screen name="FinalTally" getComponent={() => FinalTallyScreen} />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
-        <Stack.Screen name="AddPlayerSheet" component={AddPlayerSheet} />
-        <Stack.Screen name="RenamePlayerSheet" component={RenamePlayerSheet} />
-        <Stack.Screen name="NewTransactionSheet" component={NewTransactionSheet} />
-        <Stack.Screen name="EditTransactionSheet" component={EditTransactionSheet} />
-        <Stack.Screen name="DeleteTransactionSheet" component={DeleteTransactionSheet} />
-        <Stack.Screen name="DiscrepancySheet" component={DiscrepancySheet} />
-        <Stack.Screen name="SessionMenuSheet" component={SessionMenuSheet} />
-        <Stack.Screen name="DeleteSessionSheet" component={DeleteSessionSheet} />
+        <Stack.Screen name="AddPlayerSheet" getComponent={() => AddPlayerSheet} />
+        <Stack.Screen name="RenamePlayerSheet" getComponent={() => RenamePlayerSheet} />
+        <Stack.Screen name="NewTransactionSheet" getComponent={() => NewTransactionSheet} />
+        <Stack.Screen name="EditTransactionSheet" getComponent={() => EditTransactionSheet} />
+        <Stack.Screen name="DeleteTransactionSheet" getComponent={() => DeleteTransactionSheet} />
+        <Stack.Screen name="DiscrepancySheet" getComponent={() => DiscrepancySheet} />
+        <Stack.Screen name="SessionMenuSheet" getComponent={() => SessionMenuSheet} />
+        <Stack.Screen name="DeleteSessionSheet" getComponent={() => DeleteSessionSheet} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -31,7 +31,8 @@ export function SwitchRow({ label, description, value, onChange }: Props): React
         </Text>
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         hitSlop={spacing.md}

@@ -13,14 +13,14 @@ import { useBlockTouches } from '../../components/TouchBlocker';
 import { sumFinalStacks } from '../../domain/finalStacks';
 import { isSeated } from '../../domain/ledgerQueries';
 import { useLedgerState } from '../../hooks/appContext';
-import { useLedger } from '../../hooks/useLedger';
+import { useLedgerWithStatus } from '../../hooks/useLedger';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import type { RouteProps } from '../../navigation/routes';
 import { NotFoundScreen } from '../status/NotFoundScreen';
 
 export function EndSessionScreen({ navigation, route }: RouteProps<'EndSession'>): ReactElement {
   const { sessionId } = route.params;
-  const ledger = useLedger(sessionId);
+  const ledger = useLedgerWithStatus(sessionId, 'active');
   const drafts = useLedgerState(({ finalStackDrafts }) => finalStackDrafts);
   const moneyFormat = useMoneyFormat(ledger?.session.currencySymbol);
   const blockTouches = useBlockTouches();

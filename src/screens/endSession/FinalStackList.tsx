@@ -11,6 +11,7 @@ import type { MoneyFormat } from '../../domain/money';
 import { formatNameList } from '../../domain/text';
 import { calculateTotals } from '../../domain/totals';
 import type { Ledger } from '../../domain/types';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 
 export function FinalStackList({
   ledger,
@@ -26,6 +27,7 @@ export function FinalStackList({
         .map((totals) => ({ totals, inputRef: createRef<TextInput>() })),
     [ledger],
   );
+  const renderedRows = useDeferredRows(rows, 9);
   const leftNames = ledger.players.filter((player) => !isSeated(player)).map(({ name }) => name);
 
   function focusRow(index: number): void {
@@ -37,7 +39,7 @@ export function FinalStackList({
   return (
     <FormScrollView>
       <SectionHeading title="Final chip counts" />
-      {rows.map(({ totals, inputRef }, index) => {
+      {renderedRows.map(({ totals, inputRef }, index) => {
         const position = getSegmentPosition(index, rows.length);
         return (
           <CardSegment key={totals.player.id} {...position}>

@@ -11,7 +11,7 @@ import { formatDate } from '../../domain/dates';
 import { formatSummary } from '../../domain/summary';
 import { calculateTally } from '../../domain/tally';
 import { useDependencies, useLedgerActions } from '../../hooks/appContext';
-import { useLedger } from '../../hooks/useLedger';
+import { useLedgerWithStatus } from '../../hooks/useLedger';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useWrite } from '../../hooks/useWrite';
 import type { RouteProps } from '../../navigation/routes';
@@ -29,7 +29,7 @@ export function FinalTallyScreen({ navigation, route }: RouteProps<'FinalTally'>
   const { sessionId } = route.params;
   const { copyText } = useDependencies();
   const actions = useLedgerActions();
-  const ledger = useLedger(sessionId);
+  const ledger = useLedgerWithStatus(sessionId, 'ended');
   const moneyFormat = useMoneyFormat(ledger?.session.currencySymbol);
   const isNarrow = useIsNarrowWindow();
   const { runWrite } = useWrite();

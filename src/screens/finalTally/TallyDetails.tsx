@@ -15,6 +15,7 @@ import { formatDiscrepancy, formatEmptySettlement, formatRemainder } from '../..
 import type { Tally } from '../../domain/tally';
 import { formatCount } from '../../domain/text';
 import { getMaxAbsoluteNet } from '../../domain/totals';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
 
@@ -44,6 +45,7 @@ function DiscrepancyCard({ tally, moneyFormat }: TallyProps): ReactElement {
 
 function SettlementList({ tally, moneyFormat }: TallyProps): ReactElement {
   const { transfers } = tally;
+  const renderedTransfers = useDeferredRows(transfers, 2);
   if (transfers.length === 0) {
     return (
       <>
@@ -57,7 +59,7 @@ function SettlementList({ tally, moneyFormat }: TallyProps): ReactElement {
   return (
     <>
       <SectionHeading title="Settle up" detail={formatCount(transfers.length, 'payment')} />
-      {transfers.map((transfer, index) => (
+      {renderedTransfers.map((transfer, index) => (
         <CardSegment
           key={transfer.payer.id + transfer.payee.id}
           {...getSegmentPosition(index, transfers.length)}
@@ -81,6 +83,7 @@ export function TallyDetails({
   const scrollViewRef = useRef<ScrollView>(null);
   const settlementOffsetRef = useRef(0);
   const isMotionReduced = useReducedMotion();
+  const renderedResults = useDeferredRows(tally.results, 9);
   const maxNetCents = getMaxAbsoluteNet(tally.results);
 
   function scrollToSettlement(): void {
@@ -99,7 +102,7 @@ export function TallyDetails({
           <DiscrepancyCard tally={tally} moneyFormat={moneyFormat} />
         )}
         <SectionHeading title="Results" />
-        {tally.results.map((result, index) => (
+        {renderedResults.map((result, index) => (
           <StandingRow
             key={result.player.id}
             {...result}

@@ -5,7 +5,7 @@ import { FeltCard } from '../../components/Card';
 import { HeroStat } from '../../components/HeroStat';
 import { Icon } from '../../components/Icon';
 import { NetAmount } from '../../components/NetAmount';
-import { PressableRow } from '../../components/PressableRow';
+import { PressableOpacity } from '../../components/PressableOpacity';
 import { useContentWidth } from '../../components/screen/useContentWidth';
 import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
@@ -63,7 +63,7 @@ export function TallyHero({ tally, moneyFormat, onShowTransfers }: Props): React
             </View>
           </View>
           {transfers.length > 0 && (
-            <PressableRow
+            <PressableOpacity
               aria-label={transferCount}
               onPress={onShowTransfers}
               style={[layout.trailing, layout.row, styles.link]}
@@ -72,7 +72,7 @@ export function TallyHero({ tally, moneyFormat, onShowTransfers }: Props): React
                 {transferCount}
               </Text>
               <Icon name="arrow-down" size={14} color="accentBright" />
-            </PressableRow>
+            </PressableOpacity>
           )}
         </View>
       )}

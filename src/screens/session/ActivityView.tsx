@@ -37,6 +37,7 @@ export function ActivityView({ ledger, totals, moneyFormat }: SessionViewProps):
           />
         )}
         ListFooterComponent={<Footnote>Tap an entry to edit or delete it.</Footnote>}
+        initialNumToRender={7}
         windowSize={5}
         contentContainerStyle={layout.scrollContent}
       />

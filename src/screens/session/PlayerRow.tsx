@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { FadeIn } from '../../components/FadeIn';
 import { Icon } from '../../components/Icon';
 import { NetAmount } from '../../components/NetAmount';
-import { PressableRow } from '../../components/PressableRow';
+import { PressableOpacity } from '../../components/PressableOpacity';
 import { RowButton } from '../../components/RowButton';
 import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
@@ -54,7 +54,7 @@ export const PlayerRow = memo(function PlayerRow(props: Props): ReactElement {
   return (
     <FadeIn isEnabled={isNew}>
       <Card style={styles.card}>
-        <PressableRow
+        <PressableOpacity
           aria-label={formatPlayerTotalsLabel(props, moneyFormat, { isLive: true })}
           onPress={() => navigation.navigate('PlayerDetail', params)}
           style={[layout.wrappingRow, styles.summary]}
@@ -70,7 +70,7 @@ export const PlayerRow = memo(function PlayerRow(props: Props): ReactElement {
             <NetAmount netCents={netCents} moneyFormat={moneyFormat} />
             <Icon name="chevron-forward" size={14} color="textSecondary" />
           </View>
-        </PressableRow>
+        </PressableOpacity>
         <View style={layout.wrappingRow}>
           <LabeledAmounts
             amountByLabel={{

@@ -53,6 +53,7 @@ export function PlayersView(props: SessionViewProps): ReactElement {
         )}
         onScroll={(event) => setIsPotHidden(event.nativeEvent.contentOffset.y > POT_HIDDEN_OFFSET)}
         scrollEventThrottle={16}
+        initialNumToRender={5}
         windowSize={5}
         contentContainerStyle={[layout.scrollContent, styles.content]}
       />

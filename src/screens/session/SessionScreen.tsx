@@ -12,7 +12,7 @@ import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { calculateTotals } from '../../domain/totals';
 import type { Ledger } from '../../domain/types';
-import { useLedger } from '../../hooks/useLedger';
+import { useLedgerWithStatus } from '../../hooks/useLedger';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import type { RouteProps } from '../../navigation/routes';
 import { SessionMenuButton } from '../sessionMenu/SessionMenuButton';
@@ -38,7 +38,7 @@ function SessionViews({ ledger }: { ledger: Ledger }): ReactElement {
 
 export function SessionScreen({ navigation, route }: RouteProps<'Session'>): ReactElement {
   const { sessionId } = route.params;
-  const ledger = useLedger(sessionId);
+  const ledger = useLedgerWithStatus(sessionId, 'active');
   if (!ledger) return <NotFoundScreen subject="session" />;
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { groupByMonth } from './groupByMonth';
@@ -19,7 +19,8 @@ import { spacing } from '../../theme/spacing';
 
 function SessionList(): ReactElement {
   const { locale } = useDependencies().deviceLocale;
-  const overviews = useLedgerState((state) => state.overviews);
+  // Deferred, so that a save renders the visible screen before this covered one.
+  const overviews = useDeferredValue(useLedgerState((state) => state.overviews));
   const actions = useLedgerActions();
   const [hasPageError, setHasPageError] = useState(false);
 
@@ -35,7 +36,9 @@ function SessionList(): ReactElement {
       renderItem={({ item }) => <SessionListItem {...item} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      windowSize={5}
+      initialNumToRender={8}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       contentContainerStyle={layout.scrollContent}
       ListFooterComponent={
         hasPageError ? (

@@ -6,7 +6,7 @@ import ReanimatedSwipeable, {
 
 import { Icon } from '../../components/Icon';
 import { PinnedRegion } from '../../components/PinnedRegion';
-import { PressableRow } from '../../components/PressableRow';
+import { PressableOpacity } from '../../components/PressableOpacity';
 import { Text } from '../../components/Text';
 import { colors } from '../../theme/colors';
 
@@ -40,15 +40,19 @@ export function SwipeToDelete({
       renderRightActions={() => (
         <PinnedRegion style={styles.actions}>
           {isRevealed && (
-            <PressableRow aria-label="Delete" onPress={handleDelete} style={styles.deleteButton}>
+            <PressableOpacity
+              aria-label="Delete"
+              onPress={handleDelete}
+              style={styles.deleteButton}
+            >
               <Icon name="trash-outline" />
               <Text variant="label">Delete</Text>
-            </PressableRow>
+            </PressableOpacity>
           )}
         </PinnedRegion>
       )}
     >
-      <PressableRow
+      <PressableOpacity
         aria-label={label}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={({ nativeEvent }) => {
@@ -60,7 +64,7 @@ export function SwipeToDelete({
         }}
       >
         {children}
-      </PressableRow>
+      </PressableOpacity>
     </ReanimatedSwipeable>
   );
 }

@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
   const symbol = useField(moneyFormat.currencySymbol, validateCurrencySymbol, moneyFormat);
 
   // Not useWrite: its lock would drop a keystroke typed while the previous one is being stored.
-  async function saveSettings(patch: SettingsPatch): Promise<void> {
+  const saveSettings = async (patch: SettingsPatch): Promise<void> => {
     const result = await updateSettings(patch);
     if (result.ok) return;
     showToast({
@@ -38,7 +38,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
       isError: true,
       action: { label: 'Retry', onPress: () => void saveSettings(patch) },
     });
-  }
+  };
 
   function changeSymbol(text: string): void {
     symbol.setText(text);
