@@ -32,12 +32,13 @@ function countZeroSumGroups(sums: Float64Array): Uint8Array {
 
 /**
  * Partitions items into as many groups with a netCents sum of 0 as possible.
- * The netCents of all items must sum to 0. Takes O(n * 2^n) time for n items.
+ * Each netCents must be nonzero, and their sum must be 0. Takes O(n * 2^n) time for n items.
  */
 export function partitionIntoZeroSumGroups<Item extends { readonly netCents: number }>(
   items: readonly Item[],
 ): Item[][] {
-  const sums = calculateSubsetSums(items.map(({ netCents }) => netCents));
+  // Omitting the last item halves the search. Its group is whatever the other groups leave.
+  const sums = calculateSubsetSums(items.slice(0, -1).map(({ netCents }) => netCents));
   const groupCounts = countZeroSumGroups(sums);
   const isMember = (mask: number, index: number): boolean => (mask & (1 << index)) !== 0;
 
@@ -45,7 +46,7 @@ export function partitionIntoZeroSumGroups<Item extends { readonly netCents: num
   // remaining items sum to 0, the items removed since the previous zero sum are one group.
   const groups: Item[][] = [];
   let remainingMask = sums.length - 1;
-  let groupMask = 0;
+  let groupMask = 1 << (items.length - 1);
   while (remainingMask !== 0) {
     const nextCount = (groupCounts[remainingMask] ?? 0) - (sums[remainingMask] === 0 ? 1 : 0);
     const removedIndex = items.findIndex(
