@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flexGrow: 1, minWidth: '30%', minHeight: sizes.touchTarget, padding: spacing.xs },
+  tab: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   surface: {
     flexGrow: 1,
     alignItems: 'center',

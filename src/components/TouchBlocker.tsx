@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -33,7 +34,7 @@ export function TouchBlockerProvider({ children }: PropsWithChildren): ReactElem
 /** Returns a function that activates every TouchBlocker for DOUBLE_TAP_TIMEOUT_MS. */
 export function useBlockTouches(): () => void {
   const setIsBlocked = use(SetIsBlockedContext);
-  return () => setIsBlocked(true);
+  return useCallback(() => setIsBlocked(true), [setIsBlocked]);
 }
 
 /**

@@ -20,6 +20,10 @@ export const STATUS_LABELS: Record<PlayerState | SessionStatus, string> = {
 
 export const NEGATIVE_POT_MESSAGE = 'More cashed out than bought in';
 
+export function formatPriorCashOut(cashOut: Transaction, moneyFormat: MoneyFormat): string {
+  return `Left earlier with ${formatAmount(cashOut.amountCents, moneyFormat)}. Count only new chips.`;
+}
+
 /** Formats the screen reader label of a player's row. An ended session omits the state. */
 export function formatPlayerTotalsLabel(
   { player, inCents, outCents, netCents }: PlayerTotals,

@@ -15,18 +15,17 @@ export function useSheet({ hasUnsavedInput = false } = {}): SheetController {
   const blockTouches = useBlockTouches();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  const isClosingRef = useRef(false);
+  const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [dialog, setDialog] = useState<SheetController['dialog']>(null);
 
   function closeSheet(onClosed?: () => void): void {
-    if (isClosingRef.current) {
+    if (closeTimerRef.current !== undefined) {
       onClosed?.();
       return;
     }
-    isClosingRef.current = true;
     Keyboard.dismiss();
     openProgress.set(withTiming(0, SLIDE_TIMING));
-    setTimeout(() => {
+    closeTimerRef.current = setTimeout(() => {
       navigation.dispatch(StackActions.pop());
       onClosed?.();
     }, durationsMs.sheet);
@@ -45,8 +44,11 @@ export function useSheet({ hasUnsavedInput = false } = {}): SheetController {
   }
 
   useEffect(() => {
+    // A double tap on the button that opened the sheet must not reach the sheet's own buttons.
+    blockTouches();
     openProgress.set(withTiming(1, SLIDE_TIMING));
-  }, [openProgress]);
+    return () => clearTimeout(closeTimerRef.current);
+  }, [blockTouches, openProgress]);
 
   // The Android back button dispatches GO_BACK. closeSheet dispatches POP, which passes through.
   useEffect(() =>

@@ -89,6 +89,12 @@ describe('a player who left with 80', () => {
     expect(listLabels(/PM/)).toHaveLength(2);
   });
 
+  it('is reminded of the counted chips when cashing out again', async () => {
+    await pressButton('Return to table');
+    await pressButton('Cash out');
+    expect(screen.getByText('Left earlier with $80.00. Count only new chips.')).toBeOnTheScreen();
+  });
+
   it('warns that editing the full cash-out seats the player', async () => {
     await pressButton(/^Full cash-out/);
     expect(screen.getByText('Saving sets Ana back to Seated.')).toBeOnTheScreen();

@@ -34,3 +34,11 @@ it('reports a session that no longer exists', async () => {
   await pressButton(/^Friday/);
   expect(screen.getByText('This session no longer exists')).toBeOnTheScreen();
 });
+
+it('shows a message when a screen throws during render', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await renderApp(undefined, { deviceLocale: { locale: 'invalid tag', currencySymbol: '$' } });
+  await pressButton('New session');
+  consoleError.mockRestore();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/spacing';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { Sheet, type SheetController } from './Sheet';
 
@@ -49,21 +48,19 @@ export function ConfirmationSheet({
           </Text>
         </View>
       }
+      errorMessage={errorMessage}
       footer={
-        <>
-          {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-          {isWarning ? (
-            <>
-              <Button label="Go back" onPress={controller.requestClose} />
-              <Button label={confirmLabel} variant="neutral" onPress={onConfirm} />
-            </>
-          ) : (
-            <>
-              <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
-              <Button label="Cancel" variant="neutral" onPress={controller.requestClose} />
-            </>
-          )}
-        </>
+        isWarning ? (
+          <>
+            <Button label="Go back" onPress={controller.requestClose} />
+            <Button label={confirmLabel} variant="neutral" onPress={onConfirm} />
+          </>
+        ) : (
+          <>
+            <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
+            <Button label="Cancel" variant="neutral" onPress={controller.requestClose} />
+          </>
+        )
       }
     >
       {children}

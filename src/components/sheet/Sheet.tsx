@@ -8,6 +8,7 @@ import { colors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
+import { Notice } from '../Notice';
 import { PinnedRegion } from '../PinnedRegion';
 import { TouchBlocker } from '../TouchBlocker';
 import { DiscardPrompt } from './DiscardPrompt';
@@ -33,6 +34,8 @@ interface Props extends PropsWithChildren {
   header: ReactNode;
   /** Stays visible above the keyboard while the header and children scroll. */
   footer: ReactNode;
+  /** The message of a failed write, shown above the footer. */
+  errorMessage?: string | null;
 }
 
 export function Sheet({
@@ -40,6 +43,7 @@ export function Sheet({
   'aria-label': label,
   header,
   footer,
+  errorMessage,
   children,
 }: Props): ReactElement {
   const { openProgress, dragOffset, dialog, requestClose, closeSheet } = controller;
@@ -84,6 +88,7 @@ export function Sheet({
             {children}
           </SheetScrollView>
           <PinnedRegion style={styles.footer}>
+            {errorMessage && <Notice tone="error" message={errorMessage} />}
             {dialog === 'discard' ? (
               <DiscardPrompt onCancel={requestClose} onDiscard={closeSheet} />
             ) : (

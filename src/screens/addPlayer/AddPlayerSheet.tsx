@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Chip, ChipRow } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { Text } from '../../components/Text';
@@ -88,22 +87,20 @@ function AddPlayerContent({ ledger, initialNames }: Props): ReactElement {
       controller={sheet}
       aria-label="Add player"
       header={<SheetHeader title="Add player" onClose={sheet.requestClose} />}
+      errorMessage={errorMessage}
       footer={
-        <>
-          {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-          <ButtonRow>
-            <Button
-              label="Add another"
-              variant="neutral"
-              isDisabled={!form.hasPendingPlayers}
-              onPress={addAndContinue}
-            />
-            <Button
-              label={isDone ? 'Done' : addLabel}
-              onPress={isDone ? sheet.closeSheet : addAndClose}
-            />
-          </ButtonRow>
-        </>
+        <ButtonRow>
+          <Button
+            label="Add another"
+            variant="neutral"
+            isDisabled={!form.hasPendingPlayers}
+            onPress={addAndContinue}
+          />
+          <Button
+            label={isDone ? 'Done' : addLabel}
+            onPress={isDone ? sheet.closeSheet : addAndClose}
+          />
+        </ButtonRow>
       }
     >
       <TextField

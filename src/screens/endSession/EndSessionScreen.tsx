@@ -9,7 +9,6 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { useBlockTouches } from '../../components/TouchBlocker';
 import { sumFinalStacks } from '../../domain/finalStacks';
 import { isSeated } from '../../domain/ledgerQueries';
 import { useLedgerState } from '../../hooks/appContext';
@@ -23,7 +22,6 @@ export function EndSessionScreen({ navigation, route }: RouteProps<'EndSession'>
   const ledger = useLedgerWithStatus(sessionId, 'active');
   const drafts = useLedgerState(({ finalStackDrafts }) => finalStackDrafts);
   const moneyFormat = useMoneyFormat(ledger?.session.currencySymbol);
-  const blockTouches = useBlockTouches();
   const { endSession, errorMessage } = useEndSession(sessionId);
   if (!ledger) return <NotFoundScreen subject="session" />;
 
@@ -31,13 +29,8 @@ export function EndSessionScreen({ navigation, route }: RouteProps<'EndSession'>
 
   function submitFinalStacks(): void {
     Keyboard.dismiss();
-    if (totals.uncountedCents === 0) {
-      endSession(totals.finalStacks);
-    } else {
-      // "End anyway" appears at this button's position, where a double tap would land.
-      blockTouches();
-      navigation.navigate('DiscrepancySheet', { sessionId });
-    }
+    if (totals.uncountedCents === 0) endSession(totals.finalStacks);
+    else navigation.navigate('DiscrepancySheet', { sessionId });
   }
 
   return (

@@ -10,6 +10,7 @@ import { RowButton } from '../../components/RowButton';
 import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
 import { getErrorMessage } from '../../domain/errorMessages';
+import { formatPriorCashOut } from '../../domain/labels';
 import { formatAmount, type MoneyFormat } from '../../domain/money';
 import { parseAmount } from '../../domain/parseAmount';
 import type { PlayerTotals } from '../../domain/totals';
@@ -114,7 +115,7 @@ export function FinalStackRow({
       {priorCashOut && (
         <View>
           <Text variant="caption" color="warning">
-            Left earlier with {priorAmount}. Count only new chips.
+            {formatPriorCashOut(priorCashOut, moneyFormat)}
           </Text>
           <View style={layout.wrappingRow}>
             <RowButton

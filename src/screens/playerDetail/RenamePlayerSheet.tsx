@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { showToast } from '../../components/toast';
@@ -45,12 +44,8 @@ function RenamePlayerContent({ ledger, player }: { ledger: Ledger; player: Playe
       controller={sheet}
       aria-label="Rename player"
       header={<SheetHeader title="Rename player" player={player} onClose={sheet.requestClose} />}
-      footer={
-        <>
-          {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-          <Button label="Save name" onPress={submitForm} />
-        </>
-      }
+      errorMessage={errorMessage}
+      footer={<Button label="Save name" onPress={submitForm} />}
     >
       <TextField
         label="Name"

@@ -87,6 +87,7 @@ function EditTransactionContent({ ledger, transaction }: Props): ReactElement {
       player={player}
       form={form}
       hasFullSwitch={canConvertToFullCashOut(ledger, transaction)}
+      errorMessage={errorMessage}
       onSubmit={submitForm}
       footer={
         <>
@@ -96,12 +97,7 @@ function EditTransactionContent({ ledger, transaction }: Props): ReactElement {
               message={`Deleting the buy-in removes ${name}, so delete their other entries first.`}
             />
           )}
-          <ResultPreview
-            ledger={ledger}
-            target={transaction}
-            form={form}
-            writeErrorMessage={errorMessage}
-          />
+          <ResultPreview ledger={ledger} target={transaction} form={form} />
           <ButtonRow>
             <Button label="Delete entry" variant="destructiveOutline" onPress={requestDeletion} />
             <Button label="Save changes" onPress={submitForm} />

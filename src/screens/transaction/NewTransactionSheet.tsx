@@ -4,8 +4,9 @@ import { ResultPreview } from './ResultPreview';
 import { TransactionFormSheet } from './TransactionFormSheet';
 import { useTransactionForm } from './useTransactionForm';
 import { Button } from '../../components/Button';
-import { getTransactionLabel } from '../../domain/labels';
-import { findPlayer, getDefaultRebuyCents } from '../../domain/ledgerQueries';
+import { Notice } from '../../components/Notice';
+import { formatPriorCashOut, getTransactionLabel } from '../../domain/labels';
+import { findPlayer, findPriorFullCashOut, getDefaultRebuyCents } from '../../domain/ledgerQueries';
 import { formatAmount, type MoneyFormat } from '../../domain/money';
 import type { NewTransaction } from '../../domain/operations/transactionOperations';
 import { isolateText } from '../../domain/text';
@@ -68,6 +69,7 @@ function NewTransactionContent({ ledger, player, kind, initialCents }: Props): R
     });
   }
 
+  const priorCashOut = kind === 'cashout' && findPriorFullCashOut(ledger, player.id);
   const cashOutLabel = form.isFull ? 'Save full cash-out' : 'Save partial cash-out';
   return (
     <TransactionFormSheet
@@ -77,19 +79,19 @@ function NewTransactionContent({ ledger, player, kind, initialCents }: Props): R
       player={player}
       form={form}
       hasFullSwitch={kind === 'cashout'}
+      errorMessage={errorMessage}
       onSubmit={submitForm}
       footer={
         <>
-          <ResultPreview
-            ledger={ledger}
-            target={target}
-            form={form}
-            writeErrorMessage={errorMessage}
-          />
+          <ResultPreview ledger={ledger} target={target} form={form} />
           <Button label={kind === 'rebuy' ? 'Save rebuy' : cashOutLabel} onPress={submitForm} />
         </>
       }
-    />
+    >
+      {priorCashOut && (
+        <Notice tone="info" message={formatPriorCashOut(priorCashOut, moneyFormat)} />
+      )}
+    </TransactionFormSheet>
   );
 }
 

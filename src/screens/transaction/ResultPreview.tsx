@@ -13,7 +13,6 @@ interface Props {
   /** The stored transaction when editing; otherwise only the player and the kind. */
   target: Transaction | Pick<Transaction, 'playerId' | 'kind'>;
   form: TransactionForm;
-  writeErrorMessage: string | null;
 }
 
 function PreviewLine({ text }: { text: string }): ReactElement {
@@ -24,11 +23,10 @@ function PreviewLine({ text }: { text: string }): ReactElement {
   );
 }
 
-/** The line above Save: the failure of the last write, a warning, or the result of saving. */
-export function ResultPreview({ ledger, target, form, writeErrorMessage }: Props): ReactElement {
+/** The line above Save: the result of saving, or a warning that the amount exceeds the pot. */
+export function ResultPreview({ ledger, target, form }: Props): ReactElement {
   const { result } = form.amount;
   const formatCents = (cents: number): string => formatAmount(cents, form.moneyFormat);
-  if (writeErrorMessage !== null) return <Notice tone="error" message={writeErrorMessage} />;
   if (!result.ok)
     return <PreviewLine text={`${formatCents(calculatePot(ledger.transactions))} on the table`} />;
 

@@ -22,6 +22,7 @@ interface Props extends PropsWithChildren {
   form: TransactionForm;
   hasFullSwitch: boolean;
   footer: ReactNode;
+  errorMessage: string | null;
   onSubmit: () => void;
 }
 
@@ -34,6 +35,7 @@ export function TransactionFormSheet({
   form,
   hasFullSwitch,
   footer,
+  errorMessage,
   onSubmit,
   children,
 }: Props): ReactElement {
@@ -61,6 +63,7 @@ export function TransactionFormSheet({
         />
       }
       footer={footer}
+      errorMessage={errorMessage}
     >
       {children}
       <LargeAmountField
