@@ -67,9 +67,12 @@ export function TransactionRow({
             <Text variant="name">{player ? isolateText(player.name) : kindLabel}</Text>
             {player && !isNarrow && ` · ${kindLabel}`}
           </Text>
-          <Text variant="amount" style={layout.trailing}>
-            {amount}
-          </Text>
+          <View style={[layout.trailing, layout.row]}>
+            <Text variant="amount" style={layout.shrink}>
+              {amount}
+            </Text>
+            {onPress && <Icon name="chevron-forward" size={14} color="textSecondary" />}
+          </View>
         </View>
         <Text variant="caption" color="textSecondary">
           {player && isNarrow && `${kindLabel} · `}
@@ -90,7 +93,6 @@ export function TransactionRow({
           style={styles.row}
         >
           {content}
-          <Icon name="chevron-forward" size={16} color="textSecondary" />
         </PressableOpacity>
       ) : (
         <View accessible role="group" aria-label={accessibilityLabel} style={styles.row}>

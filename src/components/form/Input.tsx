@@ -1,13 +1,10 @@
-import { createContext, use, type ReactElement, type RefObject } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { fontFamilies, getMaxFontScale } from '../../theme/typography';
 
 const FONT_SIZE = 16;
-
-/** Notifies a scroll container of the input that received focus. */
-export const InputFocusContext = createContext<(input: TextInput) => void>(() => undefined);
 
 /** Connects an input to the state of its form. */
 export interface FieldBinding {
@@ -34,7 +31,6 @@ export function Input({
   ...props
 }: InputProps): ReactElement {
   const { text, setText, errorMessage, inputRef } = field;
-  const reportFocus = use(InputFocusContext);
 
   // Natively, selectTextOnFocus is skipped by autoFocus on iOS. On Android it runs on the next
   // layout, where it can select the first typed digit. setSelection has neither defect.
@@ -47,7 +43,6 @@ export function Input({
       onChangeText={setText}
       onFocus={(event) => {
         if (selectTextOnFocus && isNative) inputRef.current?.setSelection(0, text.length);
-        if (inputRef.current) reportFocus(inputRef.current);
         onFocus?.(event);
       }}
       selectTextOnFocus={selectTextOnFocus && !isNative}

@@ -1,10 +1,19 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type TextInput,
+  type ViewStyle,
+} from 'react-native';
 
 import { Input, type InputProps } from './Input';
 import { colors } from '../../theme/colors';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
+
+/** Notifies a scroll container of the input that has focus. */
+export const InputFocusContext = createContext<(input: TextInput) => void>(() => undefined);
 
 interface Props extends InputProps {
   'aria-label': string;
@@ -16,6 +25,12 @@ interface Props extends InputProps {
 export function InputBox({ prefix, boxStyle, ...props }: Props): ReactElement {
   const { inputRef, errorMessage } = props.field;
   const [isFocused, setIsFocused] = useState(false);
+  const reportFocus = use(InputFocusContext);
+
+  useEffect(() => {
+    if (isFocused && inputRef.current) reportFocus(inputRef.current);
+  }, [inputRef, isFocused, reportFocus]);
+
   return (
     <Pressable
       accessible={false}

@@ -2,7 +2,7 @@ import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import { spacing } from '../../theme/spacing';
-import { InputFocusContext } from '../form/Input';
+import { InputFocusContext } from '../form/InputBox';
 
 /** The space kept below the focused input, for one line of error text. */
 const ERROR_MARGIN = 32;

@@ -24,7 +24,8 @@ import { fontFamilies } from '../../theme/typography';
 /** Fits "Busted" beside an empty input, so the row keeps its layout when that button disappears. */
 const CONTROLS_WIDTH = 152;
 
-// Above either length, multiplied by the font scale, the controls move below the name.
+// Above any of these limits, the controls move below the name.
+const MAX_INLINE_FONT_SCALE = 1.15;
 const MAX_INLINE_NAME_LENGTH = 16;
 const MAX_INLINE_AMOUNT_LENGTH = 10;
 
@@ -69,8 +70,9 @@ export function FinalStackRow({
   const isNarrow = useIsNarrowWindow();
   const { fontScale } = useWindowDimensions();
   const isStacked =
-    player.name.length * fontScale > MAX_INLINE_NAME_LENGTH ||
-    Math.max(captionAmount.length, moneyFormat.currencySymbol.length + text.length) * fontScale >
+    fontScale > MAX_INLINE_FONT_SCALE ||
+    player.name.length > MAX_INLINE_NAME_LENGTH ||
+    Math.max(captionAmount.length, moneyFormat.currencySymbol.length + text.length) >
       MAX_INLINE_AMOUNT_LENGTH;
 
   function enterZero(): void {
@@ -90,7 +92,7 @@ export function FinalStackRow({
             </Text>
           </View>
         </View>
-        <View style={[layout.row, !isStacked && styles.inlineControls]}>
+        <View style={[layout.wrappingRow, !isStacked && styles.inlineControls]}>
           {text === '' && !priorCashOut && (
             <RowButton label="Busted" aria-label={`Busted ${player.name}`} onPress={enterZero} />
           )}
@@ -106,7 +108,7 @@ export function FinalStackRow({
                 {moneyFormat.currencySymbol}
               </Text>
             }
-            boxStyle={layout.fill}
+            boxStyle={styles.box}
             style={styles.input}
           />
         </View>
@@ -152,6 +154,7 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   inlineControls: { width: CONTROLS_WIDTH },
+  box: { flexGrow: 1, flexBasis: 64 },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,

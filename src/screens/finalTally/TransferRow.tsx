@@ -47,7 +47,7 @@ export function TransferRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: CARD_INSET, paddingVertical: spacing.lg },
+  row: { rowGap: spacing.xs, paddingHorizontal: CARD_INSET, paddingVertical: spacing.lg },
   avatars: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: spacing.xs },
   // Wraps between the avatars and the amount. A longer sentence takes a line of its own.
   shortSentence: { flexGrow: 1, flexBasis: 84 },

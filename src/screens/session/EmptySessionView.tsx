@@ -6,6 +6,7 @@ import type { SessionViewProps } from './viewProps';
 import { Card, CARD_INSET } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
+import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
 import { listRecentSessions } from '../../domain/suggestions';
 import { formatNameList } from '../../domain/text';
@@ -21,17 +22,20 @@ export function EmptySessionView(props: SessionViewProps): ReactElement {
     ({ overviews }) => listRecentSessions(overviews, sessionId)[0],
   );
   const previousNames = previousSession?.players.map(({ name }) => name);
+  const hasRoomForHint = !useIsNarrowWindow() || !previousNames;
 
   return (
     <ScrollView contentContainerStyle={layout.scrollContent}>
       <TableSummary {...props} />
-      <View style={styles.message}>
+      <View style={[styles.message, !hasRoomForHint && styles.compactMessage]}>
         <Text role="heading" variant="sheetTitle" isCentered>
           Add the first player
         </Text>
-        <Text color="textSecondary" isCentered>
-          Seat people as they arrive. The pot updates with every buy-in.
-        </Text>
+        {hasRoomForHint && (
+          <Text color="textSecondary" isCentered>
+            Seat people as they arrive. The pot updates with every buy-in.
+          </Text>
+        )}
       </View>
       {previousNames && (
         <PressableScale
@@ -58,5 +62,6 @@ export function EmptySessionView(props: SessionViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   message: { alignSelf: 'center', maxWidth: 280, gap: spacing.sm, paddingVertical: spacing.xl },
+  compactMessage: { paddingVertical: spacing.sm },
   shortcut: { gap: spacing.md, paddingHorizontal: CARD_INSET, paddingVertical: spacing.md },
 });

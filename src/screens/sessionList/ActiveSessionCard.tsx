@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { FeltCard } from '../../components/Card';
 import { HeroAmount } from '../../components/HeroAmount';
 import { useContentWidth } from '../../components/screen/useContentWidth';
+import { useIsNarrowWindow } from '../../components/screen/useIsNarrowWindow';
 import { Text } from '../../components/Text';
 import { NEGATIVE_POT_MESSAGE } from '../../domain/labels';
 import { isSeated } from '../../domain/ledgerQueries';
@@ -15,7 +16,6 @@ import { getPotColor } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
 
-const MAX_AVATAR_COUNT = 6;
 const AVATAR_SIZE = 32;
 
 export function ActiveSessionCard({
@@ -26,7 +26,8 @@ export function ActiveSessionCard({
   const { session, players, totalPotCents } = overview;
   const innerWidth = useContentWidth() - 2 * spacing.lg;
   const seatedPlayers = players.filter(isSeated);
-  const overflowCount = seatedPlayers.length - MAX_AVATAR_COUNT;
+  const maxAvatarCount = useIsNarrowWindow() ? 3 : 6;
+  const overflowCount = seatedPlayers.length - maxAvatarCount;
 
   return (
     <FeltCard style={styles.card}>
@@ -51,7 +52,7 @@ export function ActiveSessionCard({
             maxFontSize={32}
           />
           <View style={styles.avatars}>
-            {seatedPlayers.slice(0, MAX_AVATAR_COUNT).map((player) => (
+            {seatedPlayers.slice(0, maxAvatarCount).map((player) => (
               <View key={player.id} style={styles.overlap}>
                 <Avatar player={player} size={AVATAR_SIZE} hasRing />
               </View>

@@ -82,7 +82,7 @@ function EditTransactionContent({ ledger, transaction }: Props): ReactElement {
   return (
     <TransactionFormSheet
       controller={sheet}
-      title={`Edit ${getTransactionLabel(transaction).toLowerCase()}`}
+      title={`Edit ${getTransactionLabel({ kind: transaction.kind, isFull: false }).toLowerCase()}`}
       ledger={ledger}
       player={player}
       form={form}
