@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
@@ -9,6 +10,7 @@ import { PinnedRegion } from './PinnedRegion';
 import { PressableOpacity } from './PressableOpacity';
 import { colors } from '../theme/colors';
 import { layout } from '../theme/layout';
+import { durationsMs } from '../theme/motion';
 import { radii } from '../theme/radii';
 import { sizes, spacing } from '../theme/spacing';
 import { DEFAULT_FOOTER_HEIGHT } from './screen/Screen';
@@ -17,6 +19,10 @@ import { TouchBlocker } from './TouchBlocker';
 
 const DURATION_MS = 3_500;
 const ACTION_DURATION_MS = 7_000;
+const ANIMATION = {
+  enter: FadeIn.duration(durationsMs.sheet),
+  exit: FadeOut.duration(durationsMs.press),
+};
 
 export interface ToastAction {
   readonly label: string;
@@ -93,6 +99,7 @@ export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
       offset={offsets[edge]}
       visibleToasts={1}
       theme="dark"
+      animation={ANIMATION}
       positionerStyle={styles.positioner}
       ToasterOverlayWrapper={Platform.OS === 'ios' ? IosOverlay : undefined}
     />
