@@ -1,5 +1,11 @@
 import type { ReactElement, RefObject } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { fontFamilies, getMaxFontScale } from '../../theme/typography';
@@ -32,9 +38,12 @@ export function Input({
 }: InputProps): ReactElement {
   const { text, setText, errorMessage, inputRef } = field;
 
-  // Natively, selectTextOnFocus is skipped by autoFocus on iOS. On Android it runs on the next
-  // layout, where it can select the first typed digit. setSelection has neither defect.
-  const isNative = Platform.OS !== 'web';
+  // Replaces TextInput's selectTextOnFocus, which autoFocus skips on iOS. On Android and the web
+  // that prop acts after a delay, when it can select the first typed digit.
+  function selectText(event: FocusEvent): void {
+    if (Platform.OS === 'web') (event.target as unknown as HTMLInputElement).select();
+    else inputRef.current?.setSelection(0, text.length);
+  }
 
   return (
     <TextInput
@@ -42,10 +51,9 @@ export function Input({
       value={text}
       onChangeText={setText}
       onFocus={(event) => {
-        if (selectTextOnFocus && isNative) inputRef.current?.setSelection(0, text.length);
+        if (selectTextOnFocus) selectText(event);
         onFocus?.(event);
       }}
-      selectTextOnFocus={selectTextOnFocus && !isNative}
       accessibilityHint={errorMessage ?? undefined}
       autoComplete="off"
       autoCorrect={false}
