@@ -1,6 +1,13 @@
 import type { AppPage } from './AppPage';
-
-type Step = (app: AppPage) => Promise<unknown>;
+import {
+  fillField,
+  scrollContent,
+  selectView,
+  submitSheet,
+  tapButton,
+  waitForAnimations,
+  type Step,
+} from './steps';
 
 interface ScreenState {
   readonly name: string;
@@ -8,29 +15,6 @@ interface ScreenState {
   readonly query: string;
   readonly steps: readonly Step[];
 }
-
-const tapButton =
-  (name: string | RegExp): Step =>
-  (app) =>
-    app.tapButton(name);
-const submitSheet =
-  (name: string): Step =>
-  (app) =>
-    app.submitSheet(name);
-const selectView =
-  (name: string): Step =>
-  (app) =>
-    app.selectView(name);
-const fillField =
-  (name: string, text: string): Step =>
-  (app) =>
-    app.getField(name).fill(text);
-const scrollContent =
-  (deltaY: number): Step =>
-  async (app) => {
-    await waitForAnimations(app);
-    await app.scrollContent(deltaY);
-  };
 
 const openLiveSession = tapButton(/, Live, /);
 const openEndedSession = tapButton(/, Ended, /);
@@ -312,11 +296,6 @@ export const SCREEN_STATES: readonly ScreenState[] = [
   ),
   defineState('tally-copied', 'balanced', openEndedSession, tapButton('Copy summary')),
 ];
-
-/** Longer than any transition, including a toast's entrance. */
-async function waitForAnimations(app: AppPage): Promise<void> {
-  await app.page.waitForTimeout(600);
-}
 
 export async function openScreenState(
   app: AppPage,
